@@ -23,6 +23,8 @@ export interface ViewCapture {
 
 export type HealthAccess = 'granted' | 'denied' | 'unavailable';
 
+export type HealthStatus = HealthAccess | 'busy' | 'failed';
+
 export interface HealthPayload {
   workoutId: string;
   machine: Machine;

@@ -35,6 +35,5 @@ export interface RecordingService {
   /** Idempotent. Does nothing without Bluetooth permission, so callers repeat it after a grant. */
   start: (notification: RecordingNotification) => Promise<void>;
   updateNotification: (notification: RecordingNotification) => void;
-  /** Also cancels a `start` that is still waiting for a permission dialog. */
   stop: () => void;
 }

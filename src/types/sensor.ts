@@ -38,19 +38,16 @@ export interface DiscoveredSensor {
   signal: 'strong' | 'fair' | 'weak' | null;
 }
 
-/**
- * The range-checked values of one packet. An omitted field keeps its earlier value until that
- * expires; null clears it.
- */
+/** The range-checked values of one packet. An omitted field is absent, not zero. */
 export interface SensorReading {
   kind: SensorKind;
   timeMs: number;
   /** Non-negative integer. */
   watts?: number;
   /** Cadence on a bike, stroke rate on a rower or ski erg, per minute. */
-  rate?: number | null;
-  speedMps?: number | null;
+  rate?: number;
+  speedMps?: number;
   /** Non-negative distance since the previous reading; omitted when the erg cannot give one. */
   distanceDeltaM?: number;
-  hr?: number | null;
+  hr?: number;
 }
