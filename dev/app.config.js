@@ -1,0 +1,9 @@
+const { name, slug, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
+};
