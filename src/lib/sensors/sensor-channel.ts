@@ -18,7 +18,10 @@ import { PAIRING_TIMEOUT_MS } from './sensor-timeouts';
 export interface SensorChannel {
   /** Replaces any other sensor. For the current sensor it only updates `machine`. */
   connect: (sensorId: string, machine: Machine) => void;
-  /** Connects `sensor` and resolves when it is accepted or refused. It stays connected either way. */
+  /**
+   * Connects `sensor` and resolves when it is accepted or refused. The link then stays open, with its
+   * readings withheld, until `connect` or `disconnect`.
+   */
   pair: (sensor: DiscoveredSensor, selectedMachine: Machine) => Promise<PairingResult>;
   disconnect: () => void;
 }
@@ -34,6 +37,8 @@ interface SensorChannelOptions {
 interface ConnectionRequest {
   sensorId: string;
   machine: Machine;
+  /** False until `connect` names this sensor and its machine. */
+  isConfirmed: boolean;
   abortController: AbortController;
   trackDistance: DistanceTracker;
   observations: DeviceObservations;
@@ -73,9 +78,9 @@ export function createSensorChannel({
           reportData();
         }
         const distanceDeltaM = trackDistance(values, timeMs);
-        // Readings are withheld during pairing, because the machine is not known yet.
-        if (request.onChange) request.onChange();
-        else onReading({ kind, timeMs, watts, rate, speedMps, distanceDeltaM, hr });
+        request.onChange?.();
+        if (request.isConfirmed)
+          onReading({ kind, timeMs, watts, rate, speedMps, distanceDeltaM, hr });
       },
     });
     request.onChange?.();
@@ -86,6 +91,7 @@ export function createSensorChannel({
     const request: ConnectionRequest = {
       sensorId,
       machine,
+      isConfirmed: false,
       abortController: new AbortController(),
       trackDistance: createDistanceTracker(),
       observations: {
@@ -111,8 +117,10 @@ export function createSensorChannel({
   }
 
   function connect(sensorId: string, machine: Machine): void {
-    if (currentRequest?.sensorId === sensorId) currentRequest.machine = machine;
-    else startRequest(sensorId, machine);
+    const request =
+      currentRequest?.sensorId === sensorId ? currentRequest : startRequest(sensorId, machine);
+    request.machine = machine;
+    request.isConfirmed = true;
   }
 
   function pair(sensor: DiscoveredSensor, selectedMachine: Machine): Promise<PairingResult> {
