@@ -9,7 +9,7 @@ import type { Services } from '~/types/services';
 import { createFakeHealthStore } from '../test/fakes/fake-health-store';
 import { createFakeMusicControl } from '../test/fakes/fake-music-control';
 import { createFakeRecordingService } from '../test/fakes/fake-recording-service';
-import { browserDownload } from './browser-download';
+import { browserServices } from './browser-services';
 import { createFakeUploadService } from './fake-upload-service';
 import { DevFrame } from './panel/DevFrame';
 import { generateWorkout, listSamplePlans, storeWorkout } from './sample-history';
@@ -24,14 +24,13 @@ const services = {
   bleTransport: createSimulatedTransport(clock, SIMULATED_DEVICES),
   clock,
   createUuid: randomUUID,
-  fileSharing: Platform.OS === 'web' ? browserDownload : fileSharing,
   healthStore: createFakeHealthStore(),
   musicControl: createFakeMusicControl(),
   recordingService: createFakeRecordingService(),
   secretStorage: AsyncStorage,
   storage: AsyncStorage,
   uploadService: createFakeUploadService(),
-  viewCapture,
+  ...(Platform.OS === 'web' ? browserServices : { fileSharing, viewCapture }),
 } satisfies Services;
 
 const simulator = startSimulator(services.bleTransport, clock);

@@ -9,7 +9,9 @@ export function findChromium(): string {
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => join(directory, name)),
   );
-  const path = (process.env.CHROMIUM_PATH as string | undefined) ?? candidates.find((candidate) => existsSync(candidate));
+  const path =
+    (process.env.CHROMIUM_PATH as string | undefined) ??
+    candidates.find((candidate) => existsSync(candidate));
   if (!path)
     throw new Error(
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; install Chromium or set CHROMIUM_PATH`,

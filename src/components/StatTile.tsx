@@ -7,8 +7,10 @@ import type { Tone } from './ui/palette';
 import { Text } from './ui/text';
 import { useLayoutSize } from './ui/use-layout-size';
 
-const HORIZONTAL_INSET = 22;
-const UNIT_CHARACTER_WIDTH = 9.5;
+const HORIZONTAL_INSET = 28;
+const UNIT_CHARACTER_WIDTH = 8.5;
+/** A larger label would break inside a word. */
+const LABEL_MAX_FONT_SCALE = 1.2;
 
 interface StatTileProps extends FormattedValue {
   label: string;
@@ -36,7 +38,11 @@ export function StatTile({
       onLayout={handleLayout}
       className={mergeClasses('flex-1 justify-between gap-1 pr-1', className)}
     >
-      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit className="tracking-[0.8px]">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        className="tracking-[0.8px]"
+      >
         {label}
       </Text>
       <Metric

@@ -69,12 +69,10 @@ export function createUploadStore({
       if (!workout || !destination || !settings.getState().settings.uploadBetaEnabled) return;
 
       const result = await sendWorkout(workout, destination);
-      history
-        .getState()
-        .updateWorkout(workoutId, {
-          uploadState: result.state,
-          uploadMessage: result.state === 'done' ? null : result.message,
-        });
+      history.getState().updateWorkout(workoutId, {
+        uploadState: result.state,
+        uploadMessage: result.state === 'done' ? null : result.message,
+      });
     }
 
     appLifecycle.onForegroundChange((isForeground) => {

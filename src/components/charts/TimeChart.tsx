@@ -10,6 +10,7 @@ const MARGIN = { top: 8, right: 1, bottom: 20, left: 32 };
 const LABEL_STYLE = { fill: colors.secondary, fontFamily: 'SpaceGrotesk_400Regular', fontSize: 11 };
 /** A time label closer than this to the right edge is right-aligned. */
 const EDGE_LABEL_WIDTH = 22;
+const TIME_TICK_SPACING = 100;
 
 export interface ChartScales {
   /** From seconds on the workout clock. */
@@ -39,10 +40,10 @@ export function TimeChart({
   const { size, handleLayout } = useLayoutSize({ width: 260, height: HEIGHT });
   const right = size.width - MARGIN.right;
   const x = scaleLinear([0, durationSeconds], [MARGIN.left, right]);
-  const y = scaleLinear(valueRange, [HEIGHT - MARGIN.bottom, MARGIN.top]).nice(3);
+  const y = scaleLinear(valueRange, [HEIGHT - MARGIN.bottom, MARGIN.top]).nice();
   const timeUnit = selectTimeUnit(durationSeconds);
   const timeTicks = scaleLinear([0, durationSeconds / timeUnit.seconds], [0, 1])
-    .ticks(4)
+    .ticks(size.width / TIME_TICK_SPACING)
     .filter(Number.isInteger);
 
   return (

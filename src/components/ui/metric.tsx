@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import type { Tone } from './palette';
 import { Text } from './text';
 
-const DIGIT_WIDTH = 0.6;
-const SEPARATOR_WIDTH = 0.28;
+// Multiples of the font size.
+export const METRIC_LINE_HEIGHT = 1.15;
+const DIGIT_WIDTH = 0.62;
+const SEPARATOR_WIDTH = 0.3;
 
 /** Returns the width of a number in a Metric, as a multiple of its font size. */
 export function estimateMetricWidth(value: string): number {
@@ -40,9 +42,7 @@ export function Metric({
         numberOfLines={1}
         style={{
           fontSize: size,
-          lineHeight: size * 1.15,
-          letterSpacing: size * -0.03,
-          paddingRight: size * 0.03,
+          lineHeight: size * METRIC_LINE_HEIGHT,
         }}
       >
         {value}

@@ -34,10 +34,23 @@ export function SwipeableCard({
   children,
 }: SwipeableCardProps): ReactElement {
   const rowRef = useRef<SwipeRow<unknown>>(null);
+  const isSwipingRef = useRef(false);
   const [isOpen, setIsOpen] = useState(false);
+
+  function handleSettled(nextIsOpen: boolean): void {
+    isSwipingRef.current = false;
+    setIsOpen(nextIsOpen);
+  }
 
   function closeRow(): void {
     rowRef.current?.closeRow();
+  }
+
+  /** The release that ends a swipe is not a tap. */
+  function handlePress(): void {
+    if (isSwipingRef.current) return;
+    if (isOpen) closeRow();
+    else onPress();
   }
 
   function handleAction(): void {
@@ -52,8 +65,9 @@ export function SwipeableCard({
       recalculateHiddenLayout
       closeOnRowPress={false}
       rightOpenValue={OPEN_OFFSET}
-      onRowOpen={() => setIsOpen(true)}
-      onRowClose={() => setIsOpen(false)}
+      swipeGestureBegan={() => (isSwipingRef.current = true)}
+      onRowDidOpen={() => handleSettled(true)}
+      onRowDidClose={() => handleSettled(false)}
     >
       <View aria-hidden={!isOpen} className="flex-1 items-end">
         <Button
@@ -65,7 +79,7 @@ export function SwipeableCard({
       </View>
       <PressableCard
         className="gap-2.5"
-        onPress={isOpen ? closeRow : onPress}
+        onPress={handlePress}
         accessibilityActions={[{ name: 'remove', label: actionLabel }]}
         onAccessibilityAction={onAction}
       >

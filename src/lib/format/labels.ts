@@ -17,5 +17,5 @@ export const RATE_LABELS: Record<Machine, { name: string; unit: string }> = {
 export const THRESHOLD_SOURCE_NAMES: Record<ThresholdSource, string> = {
   test20: '20-minute test',
   test8: '8-minute test',
-  manual20: '20-minute average',
+  manual20: 'Entered by hand',
 };

@@ -18,12 +18,12 @@ import {
 import type { PauseTrigger } from '~/types/workout';
 
 const PAUSE_MESSAGES: Record<PauseTrigger, string> = {
-  user: 'Paused. Tap Resume, or stop and start moving again.',
+  user: 'Paused. Tap Resume, or stop and start again.',
   inactivity: 'Paused after 3 minutes of rest. Start moving to resume.',
   ergLoss: 'Your erg is back. Start moving to resume.',
 };
 
-const AUTO_LOCK_HINT = `Recording continues when the phone locks. To keep the screen on, change ${Platform.OS === 'android' ? 'Screen timeout' : 'Auto-Lock'} in Settings.`;
+const AUTO_LOCK_HINT = `Recording continues when the phone locks. You can change ${Platform.OS === 'android' ? 'Screen timeout' : 'Auto-Lock'} in system settings.`;
 
 interface LiveBannerProps {
   recording: Recording;

@@ -14,13 +14,20 @@ interface MetricTilesProps extends LiveProps {
 export function MetricTiles({ recording, isDense, isExpanded }: MetricTilesProps): ReactElement {
   const { machine } = recording;
   const { rate, speed, hr } = useLiveMetrics(recording);
+  const isStacked = isExpanded && !isDense;
   const tileProps = {
-    maxSize: isExpanded && !isDense ? 56 : 32,
+    maxSize: isStacked ? 56 : 32,
     className: mergeClasses(isDense && 'gap-0 py-1 pl-2', isExpanded && 'justify-center'),
   };
 
   return (
-    <View className={mergeClasses('flex-row', isDense ? 'gap-1.5' : 'gap-2', isExpanded && 'grow')}>
+    <View
+      className={mergeClasses(
+        !isStacked && 'flex-row',
+        isDense ? 'gap-1.5' : 'gap-2',
+        isExpanded && 'grow',
+      )}
+    >
       <StatTile {...tileProps} label={RATE_LABELS[machine].name} {...rate} />
       <StatTile
         {...tileProps}

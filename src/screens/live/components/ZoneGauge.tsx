@@ -15,15 +15,17 @@ export function ZoneGauge({ recording, isDense }: LiveProps): ReactElement | nul
   const toggleTargetZone = useRecordingStore((state) => state.toggleTargetZone);
   const range = getCurrentZoneRange(recording);
 
-  if (!zoneTable) return null;
+  const isTesting = test !== null && test.phase !== 'ended';
+
+  // A test has no target zone, so in a small window the watts get the height of the gauge.
+  if (!zoneTable || (isTesting && isDense)) return null;
   return (
     <View className="-mx-px">
-      <View className={isDense ? 'h-2.5' : 'h-3.5'}>
+      <View className={mergeClasses('overflow-hidden', isDense ? 'h-2.5' : 'h-3.5')}>
         {range && (
           <GaugeMarker
-            position={
-              (range.zone - 1 + calculateZonePosition(display.watts ?? 0, range)) / ZONES.length
-            }
+            zone={range.zone}
+            position={calculateZonePosition(display.watts ?? 0, range)}
           />
         )}
       </View>
@@ -37,7 +39,7 @@ export function ZoneGauge({ recording, isDense }: LiveProps): ReactElement | nul
               role="button"
               aria-label={`Target zone ${zone}`}
               aria-selected={isTarget}
-              disabled={test !== null && test.phase !== 'ended'}
+              disabled={isTesting}
               onPress={() => toggleTargetZone(zone)}
               className={mergeClasses(
                 'flex-1 px-px active:opacity-70',

@@ -12,7 +12,7 @@ import type { LiveProps } from '../live-props';
 
 export function LandscapeLayout(props: LiveProps): ReactElement {
   return (
-    <View className="my-auto max-h-[560px] flex-1 flex-row gap-3 px-4 py-2">
+    <View className="flex-1 flex-row gap-3 px-4 py-2">
       <View className="flex-1 gap-1.5">
         <LiveBanner recording={props.recording} />
         <ZoneCard {...props} />

@@ -1,9 +1,9 @@
 import type { Size } from '~/components/ui/use-layout-size';
 
 const LANDSCAPE_MIN_SIZE = { width: 560, height: 330 };
-const LANDSCAPE_REGULAR_HEIGHT = 440;
+const LANDSCAPE_REGULAR_HEIGHT = 660;
 const PORTRAIT_MIN_HEIGHT = 520;
-const PORTRAIT_REGULAR_SIZE = { width: 360, height: 700 };
+const PORTRAIT_REGULAR_SIZE = { width: 360, height: 740 };
 
 /** `size` excludes the safe-area insets. */
 export function selectLayout({ width, height }: Size): {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FeaturedMetric } from '~/components/FeaturedMetric';
 import { StatTile } from '~/components/StatTile';
 import { FeaturedCard } from '~/components/ui/featured-card';
@@ -11,6 +11,8 @@ import { getDurationSeconds } from '~/lib/recording/workout-summary';
 import { useSettingsStore } from '~/stores/store-hooks';
 import type { Workout } from '~/types/workout';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 interface WorkoutStatsProps {
   workout: Workout;
   analysis: WorkoutAnalysis | null;
@@ -20,6 +22,7 @@ export function WorkoutStats({ workout, analysis }: WorkoutStatsProps): ReactEle
   const speedUnit = useSettingsStore((state) => state.settings.speedUnit);
   const { machine, gapSeconds, pausedSeconds } = workout;
   const rateLabel = RATE_LABELS[machine];
+  const featuredSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 30 : 40;
 
   return (
     <View className="gap-2">
@@ -27,13 +30,13 @@ export function WorkoutStats({ workout, analysis }: WorkoutStatsProps): ReactEle
         <FeaturedMetric
           label="Duration"
           value={formatDuration(getDurationSeconds(workout))}
-          size={40}
+          size={featuredSize}
         />
         <FeaturedMetric
           label="Average power"
           value={String(workout.avgWatts)}
           unit="W"
-          size={40}
+          size={featuredSize}
           className="items-end"
         />
       </FeaturedCard>
