@@ -4,7 +4,7 @@ import { createWriteQueue } from '~/lib/storage/write-queue';
 import { createMonotonicClock } from '~/lib/time/monotonic-clock';
 import type { Services } from '~/types/services';
 import { createBluetoothStore, type BluetoothStore } from './bluetooth.store';
-import { createCalendarStore, type CalendarStore } from './calendar.store';
+import { createLifecycleStore, type LifecycleStore } from './lifecycle.store';
 import { createHealthSavingStore, type HealthSavingStore } from './health.store';
 import { createHistoryStore, type HistoryStore } from './history.store';
 import { createMachinesStore, type MachinesStore } from './machines.store';
@@ -19,7 +19,7 @@ import { createUploadStore, type UploadStore } from './upload.store';
 
 export interface Stores {
   bluetooth: BluetoothStore;
-  calendar: CalendarStore;
+  lifecycle: LifecycleStore;
   health: HealthSavingStore;
   history: HistoryStore;
   machines: MachinesStore;
@@ -42,7 +42,7 @@ export function createStores(services: Services): Stores {
   const repositories = createRepositories(writeQueue);
   const { tracks } = repositories;
 
-  const calendar = createCalendarStore(appLifecycle, clock);
+  const lifecycle = createLifecycleStore(appLifecycle, clock);
   const settings = createSettingsStore(repositories.appSettings);
   const machines = createMachinesStore(repositories.thresholds, clock);
   const bluetooth = createBluetoothStore({ ...services, sensorSource });
@@ -103,7 +103,7 @@ export function createStores(services: Services): Stores {
 
   return {
     bluetooth,
-    calendar,
+    lifecycle,
     health,
     history,
     machines,

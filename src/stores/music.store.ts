@@ -46,9 +46,7 @@ export function createMusicStore({
       if (!hasAccess) return set({ access: 'denied' });
 
       set({ access: 'granted' });
-      unsubscribe = musicControl.onPlaybackChange((playback) => {
-        if (appLifecycle.isForeground()) set({ playback });
-      });
+      unsubscribe = musicControl.onPlaybackChange((playback) => set({ playback }));
       set({ playback: await musicControl.getPlayback() });
     }
 

@@ -16,10 +16,7 @@ import {
 } from './workout-writer';
 
 interface RecordingState {
-  /**
-   * The workout in progress, for display. It changes once per second and on a user action, at any
-   * packet rate, and never while the app is in the background.
-   */
+  /** The workout in progress. At any packet rate, it changes once per second and on a user action. */
   snapshot: Recording | null;
   /** The workout that the last recording produced; null if it had no sample. */
   finishedWorkoutId: string | null;
@@ -74,7 +71,7 @@ export function createRecordingStore(dependencies: RecordingStoreDependencies): 
         );
         recordingService.updateNotification(formatRecordingNotification(recording));
       }
-      if (appLifecycle.isForeground()) set({ snapshot: recording, finishedWorkoutId });
+      set({ snapshot: recording, finishedWorkoutId });
     }
 
     function handleTick(): void {
@@ -137,7 +134,6 @@ export function createRecordingStore(dependencies: RecordingStoreDependencies): 
     });
     appLifecycle.onForegroundChange(() => {
       dispatchEvent({ type: 'tick' });
-      publishRecording();
       startRecordingService();
     });
     // Pairing an erg selects its machine, and a workout that has not begun follows that selection.

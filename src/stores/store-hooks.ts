@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useSyncExternalStore } from 'react';
-import { useStore, type StoreApi } from 'zustand';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Recording } from '~/lib/recording/recording-state';
 import type { Stores } from './create-stores';
 
@@ -14,16 +14,39 @@ function useStores(): Stores {
   return stores;
 }
 
+/** Like zustand's `useStore`, but a change renders only in the foreground and while `isVisible`. */
+function useVisibleState<State, Selected>(
+  store: StoreApi<State>,
+  selector: (state: State) => Selected,
+  isVisible = true,
+): Selected {
+  const { lifecycle } = useStores();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      function notifyIfVisible(): void {
+        if (isVisible && lifecycle.getState().isForeground) onChange();
+      }
+      const unsubscribers = [
+        store.subscribe(notifyIfVisible),
+        lifecycle.subscribe(notifyIfVisible),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    [store, lifecycle, isVisible],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
 function createStoreHook<State>(
   selectStore: (stores: Stores) => StoreApi<State>,
 ): StoreHook<State> {
   return function useSelectedState(selector) {
-    return useStore(selectStore(useStores()), selector);
+    return useVisibleState(selectStore(useStores()), selector);
   };
 }
 
 export const useBluetoothStore = createStoreHook((stores) => stores.bluetooth);
-export const useCalendarStore = createStoreHook((stores) => stores.calendar);
+export const useLifecycleStore = createStoreHook((stores) => stores.lifecycle);
 export const useHealthStore = createStoreHook((stores) => stores.health);
 export const useHistoryStore = createStoreHook((stores) => stores.history);
 export const useMachinesStore = createStoreHook((stores) => stores.machines);
@@ -36,16 +59,7 @@ export const useSharingStore = createStoreHook((stores) => stores.sharing);
 export const useStorageStore = createStoreHook((stores) => stores.storage);
 export const useUploadStore = createStoreHook((stores) => stores.upload);
 
-function skipSubscription(): () => void {
-  return () => undefined;
-}
-
 /** Returns the workout in progress. It triggers no render while another screen covers the caller's. */
 export function useRecordingSnapshot(): Recording | null {
-  const { recording } = useStores();
-  const isFocused = useIsFocused();
-  return useSyncExternalStore(
-    isFocused ? recording.subscribe : skipSubscription,
-    () => recording.getState().snapshot,
-  );
+  return useVisibleState(useStores().recording, (state) => state.snapshot, useIsFocused());
 }

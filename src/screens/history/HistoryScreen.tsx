@@ -10,7 +10,7 @@ import { WorkoutSummary } from '~/components/WorkoutSummary';
 import { MACHINE_NAMES } from '~/lib/format/labels';
 import { HISTORY_LIMIT } from '~/lib/storage/history-limit';
 import type { ScreenProps } from '~/navigation/routes';
-import { useCalendarStore, useHistoryStore } from '~/stores/store-hooks';
+import { useLifecycleStore, useHistoryStore } from '~/stores/store-hooks';
 import { DELETE_CONFIRMATION } from '../delete-confirmation';
 import { UnreadableWorkouts } from './components/UnreadableWorkouts';
 
@@ -22,7 +22,7 @@ const CLEAR_CONFIRMATION = {
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { workouts, deleteWorkouts, clearOlderWorkouts } = useHistoryStore((state) => state);
-  const nowMs = useCalendarStore((state) => state.nowMs);
+  const nowMs = useLifecycleStore((state) => state.nowMs);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
   const listedWorkouts = workouts.slice(0, HISTORY_LIMIT);
 

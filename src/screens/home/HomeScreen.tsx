@@ -13,7 +13,7 @@ import { IconButton } from '~/components/ui/icon-button';
 import { WorkoutSummary } from '~/components/WorkoutSummary';
 import { ZoneTableCard } from '~/components/ZoneTableCard';
 import type { ScreenProps } from '~/navigation/routes';
-import { useCalendarStore, useHistoryStore, useRecordingStore } from '~/stores/store-hooks';
+import { useLifecycleStore, useHistoryStore, useRecordingStore } from '~/stores/store-hooks';
 import type { Machine } from '~/types/machine';
 import { useSelectedMachine } from '../use-selected-machine';
 import { HomeNotices } from './components/HomeNotices';
@@ -30,7 +30,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { machineSettings, selectMachine, isWorkoutActive } = useSelectedMachine();
   const startWorkout = useRecordingStore((state) => state.startWorkout);
   const lastWorkout = useHistoryStore((state) => state.workouts[0]);
-  const nowMs = useCalendarStore((state) => state.nowMs);
+  const nowMs = useLifecycleStore((state) => state.nowMs);
   const { machine } = machineSettings;
 
   function handleStart(): void {

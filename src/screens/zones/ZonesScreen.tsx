@@ -14,7 +14,7 @@ import { ZoneTableCard } from '~/components/ZoneTableCard';
 import { THRESHOLD_SOURCE_NAMES } from '~/lib/format/labels';
 import { isRetestDue } from '~/lib/zones/threshold';
 import type { ScreenProps } from '~/navigation/routes';
-import { useCalendarStore } from '~/stores/store-hooks';
+import { useLifecycleStore } from '~/stores/store-hooks';
 import { useSelectedMachine } from '../use-selected-machine';
 import { ThresholdHistory } from './components/ThresholdHistory';
 
@@ -25,7 +25,7 @@ const UNVALIDATED_NOTES = {
 
 export function ZonesScreen({ navigation }: ScreenProps<'Zones'>): ReactElement {
   const { machineSettings, selectMachine, isWorkoutActive } = useSelectedMachine();
-  const nowMs = useCalendarStore((state) => state.nowMs);
+  const nowMs = useLifecycleStore((state) => state.nowMs);
   const { machine, history } = machineSettings;
 
   return (

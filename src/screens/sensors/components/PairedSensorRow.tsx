@@ -5,7 +5,7 @@ import { RowContent } from '~/components/ui/list-row';
 import { SwipeableCard } from '~/components/ui/swipeable-card';
 import { formatShortDate } from '~/lib/format/dates';
 import { MACHINE_NAMES } from '~/lib/format/labels';
-import { useCalendarStore, useSensorsStore } from '~/stores/store-hooks';
+import { useLifecycleStore, useSensorsStore } from '~/stores/store-hooks';
 import type { SensorProfile } from '~/types/sensor';
 import { getSensorIcon } from './sensor-icon';
 
@@ -18,7 +18,7 @@ export function PairedSensorRow({ profile, onEdit }: PairedSensorRowProps): Reac
   const connection = useSensorsStore((state) => state.connections[profile.kind]);
   const isLocked = useSensorsStore((state) => state.isLocked(profile.kind));
   const forgetSensor = useSensorsStore((state) => state.forgetSensor);
-  const nowMs = useCalendarStore((state) => state.nowMs);
+  const nowMs = useLifecycleStore((state) => state.nowMs);
   const isInUse = connection.sensorId === profile.id;
   const usage = profile.machine ? MACHINE_NAMES[profile.machine] : 'Heart rate';
 
