@@ -31,6 +31,7 @@ const sharedOptions = {
 const unitProject = {
   ...sharedOptions,
   displayName: 'unit',
+  transform: { '\\.(m?js|ts)$': 'babel-jest' },
   testMatch: ['<rootDir>/{src,dev,test,scripts}/**/*.spec.ts'],
   testPathIgnorePatterns: ['/src/adapters/'],
 };
@@ -41,6 +42,7 @@ function createPlatformProject(platform, otherPlatform) {
     ...sharedOptions,
     preset: `jest-expo/${platform}`,
     displayName: platform,
+    transform: { '\\.mjs$': 'babel-jest' },
     testMatch: ['<rootDir>/{src,test}/**/*.spec.tsx', '<rootDir>/src/adapters/**/*.spec.ts'],
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.spec\\.`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
