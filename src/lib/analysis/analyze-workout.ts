@@ -1,6 +1,7 @@
 import { listPauses } from '~/lib/recording/pauses';
 import { TEST_DURATION_SECONDS } from '~/lib/recording/threshold-test';
 import { getDurationSeconds } from '~/lib/recording/workout-summary';
+import { createPeriodicYield } from '~/lib/time/batches';
 import { estimateThreshold, isValidAverageWatts } from '~/lib/zones/threshold';
 import type { Workout, WorkoutTrack } from '~/types/workout';
 import { findBestEffort } from './best-efforts';
@@ -9,6 +10,7 @@ import { calculateLaps, getTrackEndT, type Lap } from './laps';
 import { calculateWeightedWatts, calculateWorkKj } from './power';
 
 const BEST_EFFORT_DURATIONS_SECONDS = [5, 60, 300, TEST_DURATION_SECONDS.test20];
+const SAMPLE_VISITS_PER_BATCH = 15_000;
 
 export interface BestEffort {
   durationSeconds: number;
@@ -25,7 +27,7 @@ export interface WorkoutAnalysis {
   laps: Lap[];
 }
 
-/** Takes time proportional to the sample count. */
+/** Makes a fixed number of passes over the samples, and yields between them on a long workout. */
 export async function analyzeWorkout(
   workout: Workout,
   track: WorkoutTrack,
@@ -33,15 +35,25 @@ export async function analyzeWorkout(
   const { samples, markers } = track;
   const pauses = listPauses(markers, getTrackEndT(track));
   const hasLaps = markers.some((marker) => marker.type === 'lap');
+  const workoutSeconds = getDurationSeconds(workout);
+  const yieldAfterSamples = createPeriodicYield(SAMPLE_VISITS_PER_BATCH);
+
+  async function runPass<Result>(calculate: () => Result): Promise<Result> {
+    await yieldAfterSamples(samples.length);
+    return calculate();
+  }
+
+  const bestEfforts: BestEffort[] = [];
+  for (const durationSeconds of BEST_EFFORT_DURATIONS_SECONDS) {
+    const watts = await runPass(() => findBestEffort(samples, pauses, durationSeconds));
+    bestEfforts.push({ durationSeconds, watts });
+  }
   return {
-    weightedWatts: calculateWeightedWatts(samples),
-    workKj: calculateWorkKj(samples),
-    bestEfforts: BEST_EFFORT_DURATIONS_SECONDS.map((durationSeconds) => ({
-      durationSeconds,
-      watts: findBestEffort(samples, pauses, durationSeconds),
-    })),
-    powerSeries: createChartSeries(samples, pauses, getDurationSeconds(workout), 'watts'),
-    heartRateSeries: createChartSeries(samples, pauses, getDurationSeconds(workout), 'hr'),
+    bestEfforts,
+    weightedWatts: await runPass(() => calculateWeightedWatts(samples)),
+    workKj: await runPass(() => calculateWorkKj(samples)),
+    powerSeries: await runPass(() => createChartSeries(samples, pauses, workoutSeconds, 'watts')),
+    heartRateSeries: await runPass(() => createChartSeries(samples, pauses, workoutSeconds, 'hr')),
     laps: hasLaps ? await calculateLaps(track, workout.thresholdAtStart) : [],
   };
 }

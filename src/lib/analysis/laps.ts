@@ -1,5 +1,10 @@
 import { countPausedSeconds, listPauses, type Interval } from '~/lib/recording/pauses';
-import { calculateTotals, type SampleTotals } from '~/lib/recording/sample-totals';
+import {
+  calculateTotals,
+  SAMPLES_PER_BATCH,
+  type SampleTotals,
+} from '~/lib/recording/sample-totals';
+import { createPeriodicYield } from '~/lib/time/batches';
 import type { Zone } from '~/types/machine';
 import type { Sample, WorkoutTrack } from '~/types/workout';
 
@@ -42,6 +47,7 @@ export async function calculateLaps(
   const trackEndT = getTrackEndT(track);
   const pauses = listPauses(track.markers, trackEndT);
   const groups = groupSamplesByLap(track);
+  const yieldAfterSamples = createPeriodicYield(SAMPLES_PER_BATCH);
   const laps: Lap[] = [];
   for (const [index, { targetZone, samples }] of groups.entries()) {
     const previousLap = laps.at(-1);
@@ -55,6 +61,7 @@ export async function calculateLaps(
       durationSeconds: interval.endT - interval.startT - countPausedSeconds(pauses, interval),
       totals: await calculateTotals(samples, thresholdWatts, previousLap?.totals.rollingWindow),
     });
+    await yieldAfterSamples(samples.length);
   }
   return laps;
 }

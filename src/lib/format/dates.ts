@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { WorkoutHeader } from '~/types/workout';
 
 /** Returns a date whose local fields are the start time in the time zone where it was recorded. */
-export function getLocalStartDate({ startedAt, utcOffsetMinutes }: WorkoutHeader): Date {
+function getLocalStartDate({ startedAt, utcOffsetMinutes }: WorkoutHeader): Date {
   return parseISO(addMinutes(startedAt, utcOffsetMinutes).toISOString().replace('Z', ''));
 }
 

@@ -22,7 +22,7 @@ export interface ActivePause {
 }
 
 /** The current lap, while it has a target zone. */
-export interface TargetLap {
+interface TargetLap {
   zone: Zone;
   elapsedSeconds: number;
   watts: Aggregate;

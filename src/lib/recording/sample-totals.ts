@@ -6,7 +6,7 @@ import { addToAggregate, EMPTY_AGGREGATE, type Aggregate } from './aggregate';
 import { advanceRollingWindow, calculateRollingWatts, type RollingWindow } from './rolling-watts';
 import { getSampleRate } from './sample';
 
-const SAMPLES_PER_BATCH = 2000;
+export const SAMPLES_PER_BATCH = 3000;
 
 /** Running totals of constant size, so that recording keeps no list of samples in memory. */
 export interface SampleTotals {

@@ -4,7 +4,7 @@ import { calculateAverage } from './aggregate';
 import { countPausedSeconds, listPauses } from './pauses';
 import type { SampleTotals } from './sample-totals';
 
-export const SHORT_WORKOUT_SECONDS = 60;
+const SHORT_WORKOUT_SECONDS = 60;
 
 /** Returns the time on the workout clock: active and gap seconds, without pauses. */
 export function getDurationSeconds(workout: Workout): number {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { encodePm5GeneralStatus } from '../../../dev/simulator/packet-encoders';
 import { encodeBikeData, encodeCrankEvent, encodeCyclingPower } from '../../../test/packets';
 import { CHARACTERISTICS } from './gatt-uuids';

@@ -13,7 +13,7 @@ export interface LoadedTrack extends WorkoutTrack {
   isPartial: boolean;
 }
 
-export type TrackWriter = (entries: WorkoutTrack) => void;
+type TrackWriter = (entries: WorkoutTrack) => void;
 
 export interface TrackRepository {
   /** Returns a function that appends to the track of a new workout. */

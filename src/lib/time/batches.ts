@@ -14,3 +14,14 @@ export async function processInBatches<Item>(
     processBatch(items.slice(startIndex, startIndex + batchSize), startIndex);
   }
 }
+
+/** Returns a function that counts processed items, and yields whenever they reach `batchSize`. */
+export function createPeriodicYield(batchSize: number): (itemCount: number) => Promise<void> {
+  let pendingCount = 0;
+  return async (itemCount) => {
+    pendingCount += itemCount;
+    if (pendingCount < batchSize) return;
+    pendingCount = 0;
+    await yieldToEventLoop();
+  };
+}
