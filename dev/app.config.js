@@ -5,5 +5,5 @@ module.exports = {
   slug,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
+  web: { bundler: 'metro', output: 'single', favicon: require.resolve('../assets/icon.png') },
 };

@@ -7,7 +7,7 @@ import type { BleTransport, BluetoothState, ScanFailure } from '~/types/bluetoot
 import type { AppLifecycle, Clock, Unsubscribe } from '~/types/platform';
 import type { DiscoveredSensor } from '~/types/sensor';
 
-export type ScanStatus = 'idle' | 'searching' | 'timedOut' | ScanFailure;
+type ScanStatus = 'idle' | 'searching' | 'timedOut' | ScanFailure;
 
 interface BluetoothStoreState {
   bluetoothState: BluetoothState;

@@ -5,7 +5,7 @@ import type { Repositories } from '~/lib/storage/repositories';
 import type { Workout } from '~/types/workout';
 
 /** Why a workout was completed without a tap on Finish. */
-export type CompletionCause = 'recovered' | 'timeLimit';
+type CompletionCause = 'recovered' | 'timeLimit';
 
 interface HistoryState {
   /** Newest first. Exceeds the history limit while a short workout awaits Keep or Discard. */

@@ -24,7 +24,7 @@ export interface TestResult {
 }
 
 export const UPLOAD_STATES = ['none', 'pending', 'done', 'failed'] as const;
-export type UploadState = (typeof UPLOAD_STATES)[number];
+type UploadState = (typeof UPLOAD_STATES)[number];
 
 /** The fields that are known while a workout is still being recorded. */
 export interface WorkoutHeader {
