@@ -34,6 +34,16 @@ for (const platform of PLATFORMS) {
     assert.deepEqual([...topLevelNames].sort(), ['index.ts', 'modules', 'node_modules', 'src']);
   });
 
+  void test(`the ${platform} bundle has compiled utility classes`, () => {
+    const { sources, sourcesContent } = readJson<Record<'sources' | 'sourcesContent', string[]>>(
+      `${bundlePath}.map`,
+    );
+    const styleSheet =
+      sourcesContent[sources.findIndex((source) => source.includes(`.cache/${platform}`))];
+
+    assert.ok(styleSheet?.includes('"bg-card"'));
+  });
+
   void test(`the ${platform} bundle has at most ${MAX_BUNDLE_BYTES} bytes`, (context) => {
     const { size } = statSync(bundlePath);
     context.diagnostic(`${platform} bundle: ${size} bytes`);

@@ -1,7 +1,8 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { BackButton } from './BackButton';
 import { SafeArea } from './SafeArea';
+import { FormScrollView } from './ui/form-scroll-view';
 import { Text } from './ui/text';
 
 const READABLE_WIDTH_CLASSES = 'w-full max-w-[640px] self-center px-4';
@@ -41,13 +42,10 @@ export function Screen({
             {headerActions}
           </View>
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={`${READABLE_WIDTH_CLASSES} grow gap-3 py-4`}
-        >
+        <FormScrollView contentClassName={`${READABLE_WIDTH_CLASSES} grow gap-3 py-4`}>
           {banner}
           {children}
-        </ScrollView>
+        </FormScrollView>
         {!!footer && (
           <View className="border-t border-outline">
             <View className={`${READABLE_WIDTH_CLASSES} gap-2 py-3`}>{footer}</View>

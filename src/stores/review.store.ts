@@ -31,7 +31,6 @@ export function createReviewStore(history: HistoryStore, tracks: TrackRepository
         const workout = history.getState().workouts.find(({ id }) => id === workoutId);
         if (!workout) return;
         set({ workoutId, status: 'loading', analysis: null });
-        history.getState().dismissCompletionNotice(workoutId);
         try {
           const track = await tracks.loadTrack(workout);
           const isPartial = track.isPartial || track.samples.length < workout.activeSeconds;
@@ -44,8 +43,10 @@ export function createReviewStore(history: HistoryStore, tracks: TrackRepository
         }
       },
 
-      closeReview: (workoutId) =>
-        updateIfOpen(workoutId, { workoutId: null, status: 'loading', analysis: null }),
+      closeReview(workoutId) {
+        history.getState().dismissCompletionNotice(workoutId);
+        updateIfOpen(workoutId, { workoutId: null, status: 'loading', analysis: null });
+      },
     };
   });
 }

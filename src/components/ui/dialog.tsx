@@ -19,7 +19,7 @@ export function Dialog({ title, description, onDismiss, children }: DialogProps)
   return (
     <AlertDialog.Root open onOpenChange={() => onDismiss()} className="absolute">
       <AlertDialog.Portal>
-        <AlertDialog.Overlay style={StyleSheet.absoluteFill}>
+        <AlertDialog.Overlay accessibilityViewIsModal style={StyleSheet.absoluteFill}>
           <Animated.View
             entering={FadeIn.duration(FADE_TIMING.duration)}
             style={StyleSheet.absoluteFill}

@@ -11,8 +11,10 @@ import { View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { Button } from './button';
 import { PressableCard } from './card';
+import { MaxFontScaleContext } from './text';
 
 const OPEN_OFFSET = -96;
+const ACTION_MAX_FONT_SCALE = 1.5;
 
 // The library's types predate React 18 and omit `children`.
 const TypedSwipeRow = SwipeRow as unknown as ComponentType<
@@ -70,12 +72,14 @@ export function SwipeableCard({
       onRowDidClose={() => handleSettled(false)}
     >
       <View aria-hidden={!isOpen} className="flex-1 items-end">
-        <Button
-          variant="destructive"
-          label={actionLabel}
-          onPress={handleAction}
-          className="w-[88px] flex-1 px-0"
-        />
+        <MaxFontScaleContext value={ACTION_MAX_FONT_SCALE}>
+          <Button
+            variant="destructive"
+            label={actionLabel}
+            onPress={handleAction}
+            className="w-[88px] flex-1 px-0"
+          />
+        </MaxFontScaleContext>
       </View>
       <PressableCard
         className="gap-2.5"

@@ -1,5 +1,6 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, useRef, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { FieldFocusContext } from './form-scroll-view';
 import { mergeClasses } from './merge-classes';
 import { colors } from './palette';
 import { StatusMessage } from './status-message';
@@ -12,9 +13,11 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, error, className, ...props }: TextFieldProps): ReactElement {
   const maxFontScale = useContext(MaxFontScaleContext);
+  const onFieldFocus = useContext(FieldFocusContext);
+  const fieldRef = useRef<View>(null);
 
   return (
-    <View className="gap-1.5">
+    <View ref={fieldRef} className="gap-1.5">
       <Text variant="label">{label}</Text>
       <TextInput
         aria-label={label}
@@ -22,6 +25,8 @@ export function TextField({ label, error, className, ...props }: TextFieldProps)
         autoCorrect={false}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={maxFontScale}
+        onFocus={() => onFieldFocus(fieldRef.current)}
+        onBlur={() => onFieldFocus(null)}
         selectionColor={colors.primary.light}
         className={mergeClasses(
           'min-h-12 rounded-xl border bg-input px-3 font-grotesk text-[16px] text-foreground',

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import Play from 'lucide-react-native/icons/play';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Logo } from '~/components/Logo';
 import { MachineSelector } from '~/components/MachineSelector';
 import { Screen } from '~/components/Screen';
@@ -20,6 +20,9 @@ import { HomeNotices } from './components/HomeNotices';
 import { ReturnToWorkoutButton } from './components/ReturnToWorkoutButton';
 import { SensorTile } from './components/SensorTile';
 
+/** Below this width, in points at the default text size, the sensor tiles are stacked. */
+const TILE_ROW_MIN_WIDTH = 320;
+
 const START_LABELS: Record<Machine, string> = {
   bike: 'Start ride',
   row: 'Start row',
@@ -31,6 +34,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const startWorkout = useRecordingStore((state) => state.startWorkout);
   const lastWorkout = useHistoryStore((state) => state.workouts[0]);
   const nowMs = useLifecycleStore((state) => state.nowMs);
+  const { width, fontScale } = useWindowDimensions();
   const { machine } = machineSettings;
 
   function handleStart(): void {
@@ -76,7 +80,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         nowMs={nowMs}
         onPress={() => navigation.navigate('Zones')}
       />
-      <View className="flex-row gap-2">
+      <View className={width / fontScale < TILE_ROW_MIN_WIDTH ? 'gap-2' : 'flex-row gap-2'}>
         <SensorTile kind="erg" machine={machine} />
         <SensorTile kind="hr" machine={machine} />
       </View>

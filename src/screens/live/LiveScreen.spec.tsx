@@ -49,6 +49,18 @@ describe('dashboard', () => {
     );
   });
 
+  it('gives way to Review, with the reason, when the workout finishes by itself', async () => {
+    const app = await renderLive();
+    await app.sendWatts(200, 60);
+
+    await app.setForeground(false);
+    await app.advanceSeconds(3 * 3600);
+    await app.setForeground(true);
+
+    expect(screen.getByText(/was left running/)).toBeOnTheScreen();
+    expect(screen.getByText('Time in zone')).toBeOnTheScreen();
+  });
+
   it('offers Reconnect after the retry period', async () => {
     const app = await renderLive();
     await app.sendWatts(200, 10);

@@ -7,6 +7,7 @@ import { useConfirmation } from '~/components/ui/use-confirmation';
 import { formatStartDate } from '~/lib/format/dates';
 import { MACHINE_NAMES } from '~/lib/format/labels';
 import type { ScreenProps } from '~/navigation/routes';
+import { CompletionBanner } from '~/screens/storage/CompletionBanner';
 import { useHistoryStore, useReviewStore } from '~/stores/store-hooks';
 import { DELETE_CONFIRMATION } from '../delete-confirmation';
 import { ExportActions } from './components/ExportActions';
@@ -18,7 +19,9 @@ import { WorkoutStats } from './components/WorkoutStats';
 
 export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): ReactElement | null {
   const { workoutId } = route.params;
-  const { workouts, keepWorkout, deleteWorkouts } = useHistoryStore((state) => state);
+  const { workouts, completionNotice, keepWorkout, deleteWorkouts } = useHistoryStore(
+    (state) => state,
+  );
   const { analysis, openReview, closeReview } = useReviewStore((state) => state);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
   const workout = workouts.find(({ id }) => id === workoutId);
@@ -48,6 +51,9 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       }
       footer={<SharePictureButton workout={workout} />}
     >
+      {completionNotice?.workoutId === workoutId && (
+        <CompletionBanner cause={completionNotice.cause} />
+      )}
       <TestResultCard workout={workout} />
       <WorkoutStats workout={workout} analysis={analysis} />
       {analysis && <ThresholdOffer workout={workout} bestEfforts={analysis.bestEfforts} />}

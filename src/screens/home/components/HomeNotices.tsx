@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { Banner } from '~/components/ui/banner';
 import type { Navigation } from '~/navigation/routes';
+import { CompletionBanner } from '~/screens/storage/CompletionBanner';
 import { useHistoryStore, useStorageStore } from '~/stores/store-hooks';
-
-const COMPLETION_MESSAGES = {
-  recovered: 'The app closed during your workout. It was saved up to that moment.',
-  timeLimit: 'Your workout was left running, so it was finished and saved.',
-};
 
 export function HomeNotices(): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -19,10 +14,8 @@ export function HomeNotices(): ReactElement {
   return (
     <>
       {notice && (
-        <Banner
-          tone="primary"
-          icon={Info}
-          message={COMPLETION_MESSAGES[notice.cause]}
+        <CompletionBanner
+          cause={notice.cause}
           action={{
             label: 'Review',
             onPress: () => navigation.navigate('Review', { workoutId: notice.workoutId }),
