@@ -5,7 +5,11 @@ import { estimateEnergyKcal } from '~/lib/analysis/power';
 import { calculateAverage } from '~/lib/recording/aggregate';
 import { listPauses } from '~/lib/recording/pauses';
 import { getSampleRate } from '~/lib/recording/sample';
-import { getDurationSeconds, hasZoneSeconds } from '~/lib/recording/workout-summary';
+import {
+  getAverageRate,
+  getDurationSeconds,
+  hasZoneSeconds,
+} from '~/lib/recording/workout-summary';
 import type { Machine } from '~/types/machine';
 import type { Marker, Sample, Workout } from '~/types/workout';
 
@@ -109,7 +113,7 @@ export function createSessionMessage(workout: Workout, laps: Lap[]): SessionMesg
     totalCalories: estimateEnergyKcal(workJoules / 1000),
     avgPower: workout.avgWatts,
     maxPower: workout.maxWatts,
-    avgCadence: workout.avgCadence ?? workout.avgStrokeRate ?? undefined,
+    avgCadence: getAverageRate(workout) ?? undefined,
     avgHeartRate: workout.avgHr ?? undefined,
     maxHeartRate: workout.maxHr ?? undefined,
     thresholdPower: workout.thresholdAtStart ?? undefined,

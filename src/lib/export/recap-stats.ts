@@ -6,7 +6,7 @@ import {
   MISSING_VALUE,
   type FormattedValue,
 } from '~/lib/format/measurements';
-import { getDurationSeconds } from '~/lib/recording/workout-summary';
+import { getAverageRate, getDurationSeconds } from '~/lib/recording/workout-summary';
 import type { SpeedUnit } from '~/types/settings';
 import type { Workout } from '~/types/workout';
 
@@ -26,7 +26,7 @@ export function listRecapStats(workout: Workout, speedUnit: SpeedUnit): RecapSta
     { label: 'Max power', ...formatQuantity(workout.maxWatts, 'W') },
     {
       label: rateLabel.name,
-      ...formatQuantity(workout.avgCadence ?? workout.avgStrokeRate, rateLabel.unit),
+      ...formatQuantity(getAverageRate(workout), rateLabel.unit),
     },
   ]
     .filter(({ value }) => value !== MISSING_VALUE)

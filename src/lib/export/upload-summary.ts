@@ -1,13 +1,17 @@
 import { RATE_LABELS, THRESHOLD_SOURCE_NAMES, WORKOUT_TITLES } from '~/lib/format/labels';
 import { formatDistance, formatDuration, joinValueAndUnit } from '~/lib/format/measurements';
-import { getDurationSeconds, hasZoneSeconds } from '~/lib/recording/workout-summary';
+import {
+  getAverageRate,
+  getDurationSeconds,
+  hasZoneSeconds,
+} from '~/lib/recording/workout-summary';
 import type { UploadSummary } from '~/types/export';
 import type { SpeedUnit } from '~/types/settings';
 import type { Workout } from '~/types/workout';
 
 export function createUploadSummary(workout: Workout, speedUnit: SpeedUnit): UploadSummary {
   const { machine, isTest, avgWatts, maxWatts, distanceM, avgHr, zoneSeconds } = workout;
-  const avgRate = workout.avgCadence ?? workout.avgStrokeRate;
+  const avgRate = getAverageRate(workout);
   const zoneTimes = zoneSeconds.flatMap((seconds, index) =>
     seconds > 0 ? `Z${index + 1} ${formatDuration(seconds)}` : [],
   );

@@ -11,6 +11,11 @@ export function getDurationSeconds(workout: Workout): number {
   return workout.activeSeconds + workout.gapSeconds;
 }
 
+/** Returns cadence on a bike, and stroke rate on a rower or ski erg. */
+export function getAverageRate({ avgCadence, avgStrokeRate }: Workout): number | null {
+  return avgCadence ?? avgStrokeRate;
+}
+
 export function hasZoneSeconds(workout: Workout): boolean {
   return workout.zoneSeconds.some((seconds) => seconds > 0);
 }

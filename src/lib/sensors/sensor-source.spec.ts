@@ -88,6 +88,19 @@ describe('reconnection', () => {
     expect(transport.listLinkedDeviceIds()).toEqual([]);
   });
 
+  it('starts no attempt before a cancelled one has settled', async () => {
+    const { transport, source } = createSource(['2ad2']);
+    const connect = jest.spyOn(transport, 'connect').mockReturnValue(new Promise(() => undefined));
+    source.connect('erg', 'erg', 'bike');
+    await flushPromises();
+
+    source.disconnect('erg');
+    source.connect('erg', 'erg', 'bike');
+    await flushPromises();
+
+    expect(connect).toHaveBeenCalledTimes(1);
+  });
+
   it('counts a silent erg as lost until it sends watts', async () => {
     const { clock, transport, statuses } = await connectErg();
 

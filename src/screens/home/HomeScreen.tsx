@@ -15,6 +15,7 @@ import { ZoneTableCard } from '~/components/ZoneTableCard';
 import type { ScreenProps } from '~/navigation/routes';
 import { useLifecycleStore, useHistoryStore, useRecordingStore } from '~/stores/store-hooks';
 import type { Machine } from '~/types/machine';
+import { SENSOR_KINDS } from '~/types/sensor';
 import { useSelectedMachine } from '../use-selected-machine';
 import { HomeNotices } from './components/HomeNotices';
 import { ReturnToWorkoutButton } from './components/ReturnToWorkoutButton';
@@ -35,6 +36,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const lastWorkout = useHistoryStore((state) => state.workouts[0]);
   const nowMs = useLifecycleStore((state) => state.nowMs);
   const { width, fontScale } = useWindowDimensions();
+  const areTilesStacked = width / fontScale < TILE_ROW_MIN_WIDTH;
   const { machine } = machineSettings;
 
   function handleStart(): void {
@@ -80,9 +82,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         nowMs={nowMs}
         onPress={() => navigation.navigate('Zones')}
       />
-      <View className={width / fontScale < TILE_ROW_MIN_WIDTH ? 'gap-2' : 'flex-row gap-2'}>
-        <SensorTile kind="erg" machine={machine} />
-        <SensorTile kind="hr" machine={machine} />
+      <View className={areTilesStacked ? 'gap-2' : 'flex-row gap-2'}>
+        {SENSOR_KINDS.map((kind) => (
+          <SensorTile key={kind} kind={kind} machine={machine} isStacked={areTilesStacked} />
+        ))}
       </View>
       <ZoneTableCard settings={machineSettings} />
       {lastWorkout && (

@@ -7,6 +7,7 @@ import { CONNECTION_BADGES } from '~/components/connection-badges';
 import type { BadgeProps } from '~/components/ui/badge';
 import { PressableCard } from '~/components/ui/card';
 import { RowContent } from '~/components/ui/list-row';
+import { mergeClasses } from '~/components/ui/merge-classes';
 import { MACHINE_NAMES } from '~/lib/format/labels';
 import { findPreferredProfile } from '~/lib/sensors/sensor-profiles';
 import type { Navigation } from '~/navigation/routes';
@@ -17,9 +18,10 @@ import type { SensorKind } from '~/types/sensor';
 interface SensorTileProps {
   kind: SensorKind;
   machine: Machine;
+  isStacked: boolean;
 }
 
-export function SensorTile({ kind, machine }: SensorTileProps): ReactElement {
+export function SensorTile({ kind, machine, isStacked }: SensorTileProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const isPaired = useSensorsStore(
     (state) => findPreferredProfile(state.profiles, kind, machine) !== undefined,
@@ -43,7 +45,7 @@ export function SensorTile({ kind, machine }: SensorTileProps): ReactElement {
   const { label, tone } = describeState();
   return (
     <PressableCard
-      className="flex-1 justify-center py-2.5 pr-1"
+      className={mergeClasses('justify-center py-2.5 pr-1', !isStacked && 'flex-1')}
       accessibilityHint="Opens Sensors"
       onPress={handlePress}
     >

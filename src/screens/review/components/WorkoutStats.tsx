@@ -7,7 +7,7 @@ import { Note } from '~/components/ui/note';
 import type { WorkoutAnalysis } from '~/lib/analysis/analyze-workout';
 import { RATE_LABELS } from '~/lib/format/labels';
 import { formatDistance, formatDuration, formatQuantity } from '~/lib/format/measurements';
-import { getDurationSeconds } from '~/lib/recording/workout-summary';
+import { getAverageRate, getDurationSeconds } from '~/lib/recording/workout-summary';
 import { useSettingsStore } from '~/stores/store-hooks';
 import type { Workout } from '~/types/workout';
 
@@ -44,7 +44,7 @@ export function WorkoutStats({ workout, analysis }: WorkoutStatsProps): ReactEle
         <StatTile label="Max power" {...formatQuantity(workout.maxWatts, 'W')} />
         <StatTile
           label={rateLabel.name}
-          {...formatQuantity(workout.avgCadence ?? workout.avgStrokeRate, rateLabel.unit)}
+          {...formatQuantity(getAverageRate(workout), rateLabel.unit)}
         />
         <StatTile label="Distance" {...formatDistance(workout.distanceM, machine, speedUnit)} />
       </View>
