@@ -47,7 +47,7 @@ export async function openBleLink(
   let resolveClosed: () => void;
   const closed = new Promise<void>((resolve) => (resolveClosed = resolve));
 
-  /** The library rejects a cancellation when nothing is open, and on iOS also when it succeeds. */
+  /** The library rejects a cancellation when nothing is open, and on iOS for a pending attempt. */
   async function cancelConnection(): Promise<void> {
     if (phase !== 'disconnected') await manager.cancelDeviceConnection(deviceId).catch(ignoreError);
     // On Android `connectToDevice` awaits another call first, so the first cancellation can precede it.
