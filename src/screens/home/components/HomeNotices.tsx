@@ -25,7 +25,7 @@ export function HomeNotices(): ReactElement {
       {corruptValueNames.length > 0 && (
         <Banner
           tone="warning"
-          message={`Your ${corruptValueNames.join(' and ')} couldn’t be read. Everything else is intact.`}
+          message={`Your ${corruptValueNames.join(' and ')} couldn’t be read. Please set them again.`}
           action={{ label: 'Reset', onPress: removeCorruptValues }}
         />
       )}

@@ -39,7 +39,11 @@ export function ZoneCard({ recording, isDense }: LiveProps): ReactElement {
             </Text>
           </View>
         )}
-        {!recording.zoneTable && <Text>No zones set</Text>}
+        {!recording.zoneTable && (
+          <Text>
+            {recording.test?.result?.thresholdWatts ? 'From your next workout' : 'No zones set'}
+          </Text>
+        )}
       </View>
       <WattsFigure
         watts={recording.display.watts}
