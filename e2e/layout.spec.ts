@@ -9,6 +9,8 @@ import {
   test,
 } from './fixtures';
 
+const LAYOUT_FRAME_COUNT = 10;
+
 /** Each height includes the 44 points of the simulator bar. */
 const WINDOW_SIZES = [
   { width: 390, height: 844 },
@@ -52,9 +54,16 @@ function listSmallControls(page) {
     );
 }
 
-test('Live fits each window with four-digit watts, an hour on the clock and a banner', async ({
-  page,
-}) => {
+/** Waits for the renders that follow `onLayout`, so that no assertion sees the previous layout. */
+async function resizeWindow(page, size) {
+  await page.setViewportSize(size);
+  for (let frame = 0; frame < LAYOUT_FRAME_COUNT; frame += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
+/** Opens Live with four-digit watts, an hour on the clock, a banner and the music bar. */
+async function openLiveWithLongestValues(page) {
   await pairSensors(page, /430000002/, /Chest strap/);
   await enterAverageWatts(page, '250');
   await pressButton(page, 'Settings');
@@ -65,17 +74,27 @@ test('Live fits each window with four-digit watts, an hour on the clock and a ba
   await pressSimulatorButtons(page, 'Athlete: Sprint', 'Skip: 60 min');
   await expect(findText(page, /^1:00:\d\d$/)).toBeVisible();
   await pressSimulatorButtons(page, 'Bluetooth: Drop strap');
+  await expect(findText(page, /^Reconnecting to your heart-rate sensor/)).toBeVisible();
+}
 
+async function expectNoneAtAnySize(page, listViolations) {
   for (const size of WINDOW_SIZES) {
-    await page.setViewportSize(size);
+    await resizeWindow(page, size);
 
-    await expect
-      .poll(
-        async () => [...(await listClippedTexts(page)), ...(await listSmallControls(page))],
-        `${size.width}×${size.height}`,
-      )
-      .toEqual([]);
+    await expect.poll(() => listViolations(page), `${size.width}×${size.height}`).toEqual([]);
   }
+}
+
+test('Live clips no text in any window', async ({ page }) => {
+  await openLiveWithLongestValues(page);
+
+  await expectNoneAtAnySize(page, listClippedTexts);
+});
+
+test('Live has no control under 44 points in any window', async ({ page }) => {
+  await openLiveWithLongestValues(page);
+
+  await expectNoneAtAnySize(page, listSmallControls);
 });
 
 for (const entryButton of [
@@ -88,6 +107,7 @@ for (const entryButton of [
   test(`the screen behind ${entryButton} has no control under 44 points`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await pressSimulatorButtons(page, 'Phone: Load sample history');
+    await expect(findText(page, /45:00$/)).toBeVisible();
 
     await pressButton(page, entryButton);
     await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
