@@ -15,7 +15,7 @@ interface ZoneTableCardProps {
 export function ZoneTableCard({
   settings: { machine, thresholdWatts },
 }: ZoneTableCardProps): ReactElement {
-  const zoneTable = thresholdWatts === null ? null : calculateZoneTable(thresholdWatts);
+  const zoneTable = calculateZoneTable(thresholdWatts);
   const hasPace = zoneTable !== null && machine !== 'bike';
 
   return (

@@ -72,7 +72,7 @@ export function createHealthSavingStore({
       saveToHealth: (workout) => runSave(workout, requestAccessAndWrite),
 
       async saveAutomatically(workoutId) {
-        const workout = history.getState().workouts.find(({ id }) => id === workoutId);
+        const workout = history.getState().findWorkout(workoutId);
         if (workout && settings.getState().settings.healthEnabled)
           await runSave(workout, writeWorkout);
       },

@@ -12,11 +12,12 @@ interface HistoryState {
   workouts: Workout[];
   corruptWorkoutIds: string[];
   /** Workouts whose read failed. They stay in storage. */
-  unreadWorkoutIds: string[];
+  readFailedWorkoutIds: string[];
   completionNotice: { workoutId: string; cause: CompletionCause } | null;
+  findWorkout: (workoutId: string) => Workout | undefined;
   /** Loads the workouts and completes any that the app did not finish. Call it before recording. */
   loadHistory: () => Promise<void>;
-  retryUnreadWorkouts: () => Promise<void>;
+  retryFailedReads: () => Promise<void>;
   addWorkout: (workout: Workout, cause?: CompletionCause) => void;
   /** Does nothing when the workout has been deleted. */
   updateWorkout: (workoutId: string, changes: Partial<Workout>) => void;
@@ -63,7 +64,7 @@ export function createHistoryStore({
           ...get().corruptWorkoutIds,
           ...selectResults('corrupt').map(({ workoutId }) => workoutId),
         ],
-        unreadWorkoutIds: selectResults('readFailed').map(({ workoutId }) => workoutId),
+        readFailedWorkoutIds: selectResults('readFailed').map(({ workoutId }) => workoutId),
       });
       setWorkoutsWithinLimit([
         ...get().workouts,
@@ -79,15 +80,17 @@ export function createHistoryStore({
     return {
       workouts: [],
       corruptWorkoutIds: [],
-      unreadWorkoutIds: [],
+      readFailedWorkoutIds: [],
       completionNotice: null,
+
+      findWorkout: (workoutId) => get().workouts.find(({ id }) => id === workoutId),
 
       loadHistory: async () => loadWorkouts(await repository.listWorkoutIds()),
 
-      retryUnreadWorkouts() {
-        const { unreadWorkoutIds } = get();
-        set({ unreadWorkoutIds: [] });
-        return loadWorkouts(unreadWorkoutIds);
+      retryFailedReads() {
+        const { readFailedWorkoutIds } = get();
+        set({ readFailedWorkoutIds: [] });
+        return loadWorkouts(readFailedWorkoutIds);
       },
 
       addWorkout(workout, cause) {
@@ -99,7 +102,7 @@ export function createHistoryStore({
       },
 
       updateWorkout(workoutId, changes) {
-        const previous = get().workouts.find(({ id }) => id === workoutId);
+        const previous = get().findWorkout(workoutId);
         if (!previous) return;
         const workout = { ...previous, ...changes };
         repository.saveWorkout(workout);

@@ -59,33 +59,30 @@ export function createRecordingStore(dependencies: RecordingStoreDependencies): 
   return createStore<RecordingState>((set) => {
     let recording: Recording | null = null;
     let writer: WorkoutWriter | null = null;
-    let finishedWorkoutId: string | null = null;
     let cancelTick: CancelTimer | undefined;
+
+    /** A timer that fires before `secondEndMs` is restarted, because its tick would close no second. */
+    function scheduleTick(secondEndMs: number): void {
+      cancelTick = monotonicClock.startTimer(() => {
+        if (monotonicClock.getTimeMs() < secondEndMs) scheduleTick(secondEndMs);
+        else dispatchEvent({ type: 'tick' });
+      }, secondEndMs - monotonicClock.getTimeMs());
+    }
 
     function publishRecording(): void {
       cancelTick?.();
       if (recording) {
-        cancelTick = monotonicClock.startTimer(
-          handleTick,
-          getSecondEndMs(recording) - monotonicClock.getTimeMs(),
-        );
+        scheduleTick(getSecondEndMs(recording));
         recordingService.updateNotification(formatRecordingNotification(recording));
       }
-      set({ snapshot: recording, finishedWorkoutId });
-    }
-
-    function handleTick(): void {
-      if (!recording) return;
-      const remainingMs = getSecondEndMs(recording) - monotonicClock.getTimeMs();
-      if (remainingMs > 0) cancelTick = monotonicClock.startTimer(handleTick, remainingMs);
-      else dispatchEvent({ type: 'tick' });
+      set({ snapshot: recording });
     }
 
     function completeWorkout(completed: Recording, isUserAction: boolean): void {
       const workout = writer?.createWorkout(completed);
       recording = null;
       writer = null;
-      finishedWorkoutId = workout?.id ?? null;
+      set({ finishedWorkoutId: workout?.id ?? null });
       if (workout) history.getState().addWorkout(workout, isUserAction ? undefined : 'timeLimit');
       if (isUserAction) music.getState().pauseMusic();
       sensors.getState().setWorkoutPhase('finished');
@@ -111,7 +108,7 @@ export function createRecordingStore(dependencies: RecordingStoreDependencies): 
         publishRecording();
     }
 
-    function waitForErg(test: ThresholdTest | null): void {
+    function createWaitingRecording(test: ThresholdTest | null): void {
       const machine = settings.getState().settings.selectedMachine;
       const { thresholdWatts } = machines.getState().machineSettings[machine];
       recording = createRecording(
@@ -139,7 +136,7 @@ export function createRecordingStore(dependencies: RecordingStoreDependencies): 
     // Pairing an erg selects its machine, and a workout that has not begun follows that selection.
     settings.subscribe((state) => {
       if (recording?.status === 'waiting' && recording.machine !== state.settings.selectedMachine)
-        waitForErg(recording.test);
+        createWaitingRecording(recording.test);
     });
 
     return {
@@ -148,7 +145,7 @@ export function createRecordingStore(dependencies: RecordingStoreDependencies): 
 
       startWorkout(test) {
         if (recording) return;
-        waitForErg(test ?? null);
+        createWaitingRecording(test ?? null);
         sensors.getState().setWorkoutPhase('waiting');
         sensors.getState().reconnectSensors();
         startRecordingService();

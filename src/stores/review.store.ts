@@ -28,7 +28,7 @@ export function createReviewStore(history: HistoryStore, tracks: TrackRepository
       analysis: null,
 
       async openReview(workoutId) {
-        const workout = history.getState().workouts.find(({ id }) => id === workoutId);
+        const workout = history.getState().findWorkout(workoutId);
         if (!workout) return;
         set({ workoutId, status: 'loading', analysis: null });
         try {

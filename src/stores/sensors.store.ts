@@ -17,7 +17,7 @@ import type { BluetoothStore } from './bluetooth.store';
 import type { SettingsStore } from './settings.store';
 
 /**
- * - `idle`: sensors are connected in the foreground only; a connected PM5 hides from other apps.
+ * - `idle`: sensors are connected in the foreground only; a connected PM5 stops advertising.
  * - `waiting`: a workout awaits its first reading; sensors stay connected in the background.
  * - `recording`: as `waiting`, and the erg cannot change.
  * - `finished`: sensors stay disconnected until the user asks for them.

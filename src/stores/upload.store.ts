@@ -65,7 +65,7 @@ export function createUploadStore({
     /** The conditions are read here, because they can change while the upload is queued. */
     async function runQueuedUpload(workoutId: string): Promise<void> {
       const { destination } = get();
-      const workout = history.getState().workouts.find(({ id }) => id === workoutId);
+      const workout = history.getState().findWorkout(workoutId);
       if (!workout || !destination || !settings.getState().settings.uploadBetaEnabled) return;
 
       const result = await sendWorkout(workout, destination);

@@ -31,7 +31,7 @@ export function createWorkoutWriter(
   let writtenMarkerCount = 0;
   let header: UnfinishedWorkout = {
     id,
-    // The time exceeds the sequence of a workout that could not be read.
+    // The timestamp keeps this sequence above that of a workout whose read failed.
     sequence: Math.max((history.getState().workouts[0]?.sequence ?? 0) + 1, startDate.getTime()),
     status: 'recording',
     machine,

@@ -124,7 +124,7 @@ describe('failed reads', () => {
     const { history } = await launchStores(services);
 
     services.storage.failWhen(() => false);
-    await history.getState().retryUnreadWorkouts();
+    await history.getState().retryFailedReads();
 
     expect(history.getState().workouts).toMatchObject([{ activeSeconds: 250 }]);
   });

@@ -17,7 +17,7 @@ interface PowerChartProps {
 export function PowerChart({ workout, series }: PowerChartProps): ReactElement {
   const { thresholdAtStart, avgWatts, maxWatts } = workout;
   const durationSeconds = getDurationSeconds(workout);
-  const zoneTable = thresholdAtStart === null ? null : calculateZoneTable(thresholdAtStart);
+  const zoneTable = calculateZoneTable(thresholdAtStart);
   const buckets = series.flat();
 
   function renderSeries({ x, y }: ChartScales): ReactElement {

@@ -25,7 +25,7 @@ interface TimerEvent {
   message: EventMesg;
 }
 
-function getElapsedSeconds(workout: Workout): number {
+function getSecondsIncludingPauses(workout: Workout): number {
   return getDurationSeconds(workout) + workout.pausedSeconds;
 }
 
@@ -48,7 +48,7 @@ export function createTimerEvents(workout: Workout, markers: Marker[]): TimerEve
     };
   }
 
-  const endT = getElapsedSeconds(workout);
+  const endT = getSecondsIncludingPauses(workout);
   return [
     createEvent(0, 'start', false),
     ...listPauses(markers, endT).flatMap((pause) => [
@@ -106,7 +106,7 @@ export function createSessionMessage(workout: Workout, laps: Lap[]): SessionMesg
     numLaps: laps.length,
     startTime: new Date(workout.startedAt),
     timestamp: new Date(workout.endedAt),
-    totalElapsedTime: getElapsedSeconds(workout),
+    totalElapsedTime: getSecondsIncludingPauses(workout),
     totalTimerTime: getDurationSeconds(workout),
     totalDistance: workout.distanceM ?? undefined,
     totalWork: workJoules,

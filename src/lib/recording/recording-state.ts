@@ -62,7 +62,7 @@ export function createRecording(options: RecordingOptions, timeMs: number): Reco
   return {
     ...options,
     status: 'waiting',
-    zoneTable: options.thresholdWatts === null ? null : calculateZoneTable(options.thresholdWatts),
+    zoneTable: calculateZoneTable(options.thresholdWatts),
     originMs: timeMs,
     t: 0,
     elapsedSeconds: 0,

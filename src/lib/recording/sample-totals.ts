@@ -55,7 +55,7 @@ export async function calculateTotals(
   thresholdWatts: number | null,
   rollingWindow: RollingWindow = [],
 ): Promise<SampleTotals> {
-  const zoneTable = thresholdWatts === null ? null : calculateZoneTable(thresholdWatts);
+  const zoneTable = calculateZoneTable(thresholdWatts);
   let totals = { ...EMPTY_TOTALS, rollingWindow };
   await processInBatches(samples, SAMPLES_PER_BATCH, (batch) => {
     for (const sample of batch) totals = addSampleToTotals(totals, sample, zoneTable);

@@ -12,14 +12,21 @@ export type SampleTuple = [
   hr: number | null,
 ];
 
-// One predicate in place of a three-step pipe: this schema runs six times per recorded second.
-const value = v.custom<number>(
+// One predicate in place of a three-step pipe: this schema runs six times per sample that is read.
+const unsignedInteger = v.custom<number>(
   (input) => typeof input === 'number' && Number.isInteger(input) && input >= 0,
 );
-const nullableValue = v.nullable(value);
+const nullableInteger = v.nullable(unsignedInteger);
 
 export const sampleChunkSchema: Schema<SampleTuple[]> = v.array(
-  v.tuple([value, value, nullableValue, nullableValue, nullableValue, nullableValue]),
+  v.tuple([
+    unsignedInteger,
+    unsignedInteger,
+    nullableInteger,
+    nullableInteger,
+    nullableInteger,
+    nullableInteger,
+  ]),
 );
 
 export function encodeSample(sample: Sample): SampleTuple {

@@ -30,7 +30,7 @@ export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
   const pendingWrites = new Map<string, PendingWrite>();
   const failedKeys = new Set<string>();
   const failureListeners = createListeners<[boolean]>();
-  let hasFailure = false;
+  let hasReportedFailure = false;
 
   /** Resolves true when the pending write of `key`, if any, has reached storage. */
   async function applyWrite(key: string): Promise<boolean> {
@@ -52,8 +52,9 @@ export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
   }
 
   function reportFailureChange(): void {
-    if (hasFailure === failedKeys.size > 0) return;
-    hasFailure = !hasFailure;
+    const hasFailure = failedKeys.size > 0;
+    if (hasFailure === hasReportedFailure) return;
+    hasReportedFailure = hasFailure;
     failureListeners.notify(hasFailure);
   }
 

@@ -28,7 +28,8 @@ export function calculatePercentage(watts: number, percent: number): number {
 }
 
 /** Zones 2 to 4 start at a rounded percentage and zones 4 to 6 end at one, so no watt is skipped. */
-export function calculateZoneTable(thresholdWatts: number): ZoneTable {
+export function calculateZoneTable(thresholdWatts: number | null): ZoneTable | null {
+  if (thresholdWatts === null) return null;
   const zone2Min = calculatePercentage(thresholdWatts, 55);
   const zone3Min = calculatePercentage(thresholdWatts, 76);
   const zone4Min = calculatePercentage(thresholdWatts, 91);

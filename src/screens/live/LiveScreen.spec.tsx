@@ -49,7 +49,7 @@ describe('dashboard', () => {
     );
   });
 
-  it('gives way to Review, with the reason, when the workout finishes by itself', async () => {
+  it('is replaced by Review, with the reason, when the workout finishes by itself', async () => {
     const app = await renderLive();
     await app.sendWatts(200, 60);
 

@@ -19,12 +19,10 @@ import { WorkoutStats } from './components/WorkoutStats';
 
 export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): ReactElement | null {
   const { workoutId } = route.params;
-  const { workouts, completionNotice, keepWorkout, deleteWorkouts } = useHistoryStore(
-    (state) => state,
-  );
+  const { completionNotice, keepWorkout, deleteWorkouts } = useHistoryStore((state) => state);
   const { analysis, openReview, closeReview } = useReviewStore((state) => state);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
-  const workout = workouts.find(({ id }) => id === workoutId);
+  const workout = useHistoryStore((state) => state.findWorkout(workoutId));
 
   useEffect(() => {
     void openReview(workoutId);

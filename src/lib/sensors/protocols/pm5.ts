@@ -10,7 +10,7 @@ import { CHARACTERISTICS } from '../gatt-uuids';
 import { STOPPED_VALUES, type PacketValues, type Protocol } from './protocol';
 
 const PROGRESS_TIMEOUT_MS = 2500;
-/** One stroke at 10 strokes per minute. Older stroke power gives way to watts from speed. */
+/** One stroke at 10 strokes per minute. After this timeout, watts are derived from speed. */
 const STROKE_TIMEOUT_MS = 6000;
 
 export interface MachineBinding {

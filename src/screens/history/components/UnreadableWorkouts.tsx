@@ -8,7 +8,7 @@ function formatWorkoutCount(count: number): string {
 }
 
 export function UnreadableWorkouts(): ReactElement {
-  const { unreadWorkoutIds, corruptWorkoutIds, retryUnreadWorkouts, deleteWorkouts } =
+  const { readFailedWorkoutIds, corruptWorkoutIds, retryFailedReads, deleteWorkouts } =
     useHistoryStore((state) => state);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
@@ -23,11 +23,11 @@ export function UnreadableWorkouts(): ReactElement {
 
   return (
     <>
-      {unreadWorkoutIds.length > 0 && (
+      {readFailedWorkoutIds.length > 0 && (
         <Banner
           tone="destructive"
-          message={`${formatWorkoutCount(unreadWorkoutIds.length)} couldn’t be loaded.`}
-          action={{ label: 'Retry', onPress: () => void retryUnreadWorkouts() }}
+          message={`${formatWorkoutCount(readFailedWorkoutIds.length)} couldn’t be loaded.`}
+          action={{ label: 'Retry', onPress: () => void retryFailedReads() }}
         />
       )}
       {corruptWorkoutIds.length > 0 && (

@@ -3,7 +3,7 @@ import type { LiveProps } from '../live-props';
 import { TargetCard } from './TargetCard';
 import { TestCard } from './TestCard';
 
-/** Shows what the athlete is working towards: the target zone, or else the test. */
+/** Renders TestCard for a test without a target zone, and TargetCard otherwise. */
 export function EffortCard({ recording, isDense }: LiveProps): ReactElement | null {
   const { test, targetLap, thresholdWatts, zoneTable } = recording;
   if (test && !targetLap)

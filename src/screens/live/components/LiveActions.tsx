@@ -19,12 +19,12 @@ export function LiveActions({ recording: { status, test }, isDense }: LiveProps)
   const hasTestButton = test !== null && canBeginTest(test);
   const buttonProps = { size: isDense ? 'default' : 'large', className: 'flex-1 px-1' } as const;
 
-  // The question lapses when the test ends behind the dialog.
+  // Closes the dialog if the test ends while it is open.
   if (isConfirmingPause && !wouldPauseEndTest) setIsConfirmingPause(false);
 
   return (
     <View className="flex-row gap-2">
-      {/* First, so that a double tap lands on Pause, which asks, and never on Finish. */}
+      {/* Leftmost, so that the second tap of a double tap cannot press Finish. */}
       {hasTestButton && (
         <Button
           {...buttonProps}

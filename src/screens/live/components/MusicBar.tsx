@@ -10,7 +10,7 @@ import { IconButton } from '~/components/ui/icon-button';
 import { Text } from '~/components/ui/text';
 import { useMusicStore } from '~/stores/store-hooks';
 
-/** When collapsed, the bar gives way to a button in the header. */
+/** When collapsed, the bar is replaced by a button in LiveHeader. */
 export function MusicBar(): ReactElement | null {
   const { access, playback, isBarCollapsed, toggleBar, playMusic, pauseMusic, skipTrack } =
     useMusicStore((state) => state);

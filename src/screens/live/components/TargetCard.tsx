@@ -10,7 +10,7 @@ import { calculateAverage } from '~/lib/recording/aggregate';
 import { getTargetDeviation } from '~/lib/recording/recording-state';
 import type { LiveProps } from '../live-props';
 
-/** The height is the same with and without a target, so the gauge does not move under a finger. */
+/** The height is the same with and without a target, so a tap does not move the gauge. */
 export function TargetCard({ recording, isDense }: LiveProps): ReactElement {
   const { targetLap } = recording;
   const className = mergeClasses(
